@@ -1,0 +1,131 @@
+import { readEdns } from './edns.js';
+import * as format from './formats.js';
+import { setFlagNames } from './header.js';
+import { ROOT } from './name.js';
+import { Reader, WireFault } from './reader.js';
+import { GENERIC_TYPE, recordType, typeName } from './recordTypes.js';
+import { CLASS_IN, className } from './registries/classes.js';
+import { TYPE } from './registries/types.js';
+
+export const SECTIONS = { answer: 'Answer', authority: 'Authority', additional: 'Additional' };
+
+const hexWord = (value) => `0x${value.toString(16).toUpperCase().padStart(4, '0')}`;
+const id = format.integer(2, 'id', (value) => `${value} (${hexWord(value)})`);
+const flags = format.integer(2, 'headerFlags', (word) => [hexWord(word), ...setFlagNames(word)].join(' '));
+const count = format.integer(2, 'count');
+const recordClass = format.integer(2, 'class', (code) => `${className(code)} (${code})`);
+
+// Outside class IN these types have other layouts, or none (RFC 3597 §4).
+const INTERNET_ONLY = new Set([TYPE.A, TYPE.AAAA]);
+
+/**
+ * Never throws. A malformed message comes back with all that was read before its `fault`.
+ * With `withRegions`, `regions` covers each byte exactly once.
+ */
+export function decodeMessage(bytes, { withRegions = false, questionOnly = false } = {}) {
+  const reader = new Reader(bytes, withRegions ? [] : null);
+  const message = { bytes, question: [], answer: [], authority: [], additional: [], regions: reader.regions };
+  try {
+    const counts = readHeader(reader, message);
+    while (message.question.length < counts.question) message.question.push(readQuestion(reader));
+    if (!questionOnly) readSections(reader, message, counts);
+  } catch (error) {
+    if (!(error instanceof WireFault)) throw error;
+    message.fault = { offset: error.offset, cause: error.message, part: reader.part };
+    if (withRegions) markUnparsed(reader, message.fault);
+  }
+  if (message.flags !== undefined) {
+    message.rcode = ((message.edns?.extendedRcode ?? 0) << 4) | (message.flags & 0x0f);
+  }
+  return message;
+}
+
+export const faultText = ({ offset, part, cause }) =>
+  `Malformed response at offset ${offset} (${part}): ${cause}`;
+
+function readHeader(reader, message) {
+  message.id = reader.field('ID', id);
+  message.flags = reader.field('Flags', flags);
+  return {
+    question: reader.field('Question count', count),
+    answer: reader.field('Answer count', count),
+    authority: reader.field('Authority count', count),
+    additional: reader.field('Additional count', count),
+  };
+}
+
+function readQuestion(reader) {
+  reader.kind = 'question';
+  reader.part = 'Question';
+  return {
+    name: reader.name('Name'),
+    type: reader.field('Type', format.type),
+    class: reader.field('Class', recordClass),
+  };
+}
+
+function readSections(reader, message, counts) {
+  for (const [section, title] of Object.entries(SECTIONS)) {
+    for (let number = 1; number <= counts[section]; number += 1) {
+      reader.kind = 'rr-header';
+      reader.part = `${title} ${number}`;
+      if (reader.remaining === 0) {
+        reader.fail(
+          `the header counts ${counts[section]} ${section} records, but the message ends after ${number - 1}`,
+        );
+      }
+      readRecord(reader, message, section);
+    }
+  }
+  reader.part = 'End of message';
+  if (reader.remaining > 0) reader.fail(`${reader.remaining} bytes follow the last record`);
+}
+
+function readRecord(reader, message, section) {
+  const start = reader.at;
+  const firstRegion = reader.regions?.length;
+  const name = reader.name('Owner name');
+  const type = reader.field('Type', format.type);
+  if (type !== TYPE.OPT) {
+    message[section].push(readRecordBody(reader, { name, type, start }));
+    return;
+  }
+  // RFC 6891 §6.1.1
+  if (section !== 'additional') reader.fail(`an OPT record stands in the ${section} section`, start);
+  if (message.edns) reader.fail('there is a second OPT record', start);
+  if (name !== ROOT) reader.fail('the OPT record’s owner is not the root', start);
+  reader.kind = 'opt';
+  reader.part = 'OPT record';
+  reader.regions
+    ?.slice(firstRegion)
+    .forEach((region) => Object.assign(region, { kind: 'opt', part: reader.part }));
+  readEdns(reader, message);
+}
+
+function readRecordBody(reader, record) {
+  record.class = reader.field('Class', recordClass);
+  record.ttl = reader.field('TTL', format.seconds);
+  const length = reader.field('RDATA length', format.length);
+  const rdataStart = reader.at;
+  const isForeign = record.class !== CLASS_IN && INTERNET_ONLY.has(record.type);
+  record.layout = isForeign ? GENERIC_TYPE : recordType(record.type);
+  record.data = {};
+  record.fieldEnds = [];
+  reader.kind = 'rdata';
+  reader.within(length, `the ${typeName(record.type)} RDATA`, () => {
+    for (const [key, label, fieldFormat] of record.layout.fields) {
+      record.data[key] = reader.field(label, fieldFormat);
+      record.fieldEnds.push(reader.at - rdataStart);
+    }
+  });
+  record.rdata = reader.bytes.subarray(rdataStart, reader.at);
+  record.end = reader.at;
+  return record;
+}
+
+function markUnparsed(reader, fault) {
+  const last = reader.regions[reader.regions.length - 1];
+  const start = last ? last.start + last.length : 0;
+  reader.at = reader.bytes.length;
+  if (start < reader.at) reader.mark(start, reader.kind, 'Not decoded', fault.cause, 'unparsed').fault = true;
+}
