@@ -1,0 +1,47 @@
+// The signature algorithms and DS digests that we can check.
+import { ed25519 } from '@noble/curves/ed25519.js';
+import { ed448 } from '@noble/curves/ed448.js';
+import { p256, p384 } from '@noble/curves/nist.js';
+import { sha1 } from '@noble/hashes/legacy.js';
+import { sha256, sha384, sha512 } from '@noble/hashes/sha2.js';
+import { concatBytes } from '../wire/bytes.js';
+import { modulusBits, rsaVerifier } from './rsa.js';
+
+const UNCOMPRESSED_POINT = [4];
+
+function ecdsa(curve) {
+  // DNSSEC allows either of the two values of s (RFC 6605 §4).
+  const verify = (signature, data, key) =>
+    curve.verify(signature, data, concatBytes([UNCOMPRESSED_POINT, key]), { lowS: false });
+  return { verify };
+}
+
+function eddsa(curve) {
+  return { verify: (signature, data, key) => curve.verify(signature, data, key, { zip215: false }) };
+}
+
+const rsa = (hash, digestInfo) => ({ verify: rsaVerifier(hash, digestInfo), rsaBits: modulusBits });
+const rsaSha1 = { ...rsa(sha1, '3021300906052B0E03021A05000414'), isDeprecated: true };
+
+export const ALGORITHMS = {
+  5: rsaSha1,
+  7: rsaSha1,
+  8: rsa(sha256, '3031300D060960864801650304020105000420'),
+  10: rsa(sha512, '3051300D060960864801650304020305000440'),
+  13: ecdsa(p256),
+  14: ecdsa(p384),
+  15: eddsa(ed25519),
+  16: eddsa(ed448),
+};
+
+export const SHA1_DIGEST = 1;
+export const DIGESTS = { [SHA1_DIGEST]: sha1, 2: sha256, 4: sha384 };
+
+export function verifySignature(algorithm, signature, data, publicKey) {
+  try {
+    return ALGORITHMS[algorithm].verify(signature, data, publicKey);
+  } catch {
+    // noble throws on a key or signature of the wrong length.
+    return false;
+  }
+}

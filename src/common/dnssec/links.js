@@ -1,0 +1,107 @@
+// Judges a response link by link.
+import { wildcardAt } from '../wire/name.js';
+import { typeName } from '../wire/recordTypes.js';
+import { TYPE } from '../wire/registries/types.js';
+import { guessQueries, zoneOf } from './chain.js';
+import { readProof, verifyProof } from './denial.js';
+import * as bogus from './explain/bogus.js';
+import { Finding } from './explain/finding.js';
+import { aliasNotFollowed, workLimit } from './explain/indeterminate.js';
+import { optOutSpan } from './explain/insecure.js';
+import * as secure from './explain/secure.js';
+import { MAX_CHAIN_LINKS } from './limits.js';
+import { proveNoName, proveNoType, proveWildcard } from './proofs.js';
+import { readLinks } from './response.js';
+import { verifyRRset } from './signatures.js';
+
+const WEAKEST_FIRST = ['bogus', 'indeterminate', 'insecure', 'secure'];
+
+/** `claim` is what the response says, in words. Gives the proof's outcome, or throws a Finding. */
+async function demandProof(walk, zone, response, { name, claim, prove }) {
+  const proof = readProof(walk, zone, response, prove);
+  await verifyProof(walk, zone, proof);
+  const step = { zone: zone.name, action: proof.action, source: response.source };
+  if (proof.outcome === 'unproven') {
+    const records = proof.signed.flatMap((rrset) => rrset.records);
+    throw walk.endAt({ ...step, subject: 'Proof', records }, bogus.unprovenClaim(zone.name, claim, proof));
+  }
+  if (proof.outcome === 'opt-out')
+    throw walk.endAt({ ...step, subject: 'Opt-out' }, optOutSpan(zone.name, name));
+  return proof.outcome;
+}
+
+async function checkDenial(walk, zone, response, { name, type, soa }) {
+  const outcome = await demandProof(walk, zone, response, {
+    name,
+    claim: response.isNameError ? `${name} does not exist` : `${name} has no ${typeName(type)} record`,
+    prove: (chain) => (response.isNameError ? proveNoName(chain, name) : proveNoType(chain, name, type)),
+  });
+  if (soa?.name === zone.name) await verifyRRset(walk, zone, soa);
+  return outcome === 'no-name' ? secure.noName(zone.name, name) : secure.noType(zone.name, name, type);
+}
+
+async function checkData(walk, zone, response, { name, rrset }) {
+  const encloser = await verifyRRset(walk, zone, rrset, { mayBeWildcard: true });
+  if (!encloser) return secure.signedAnswer(zone.name, rrset);
+  const claim = `${name} comes from the wildcard ${wildcardAt(encloser)}`;
+  await demandProof(walk, zone, response, {
+    name,
+    claim,
+    prove: (chain) => proveWildcard(chain, name, encloser),
+  });
+  return secure.signedAnswer(zone.name, rrset, wildcardAt(encloser));
+}
+
+function followAlias(walk, zone, { rrset, from, target, synthesized }) {
+  const records = [...rrset.records, ...(synthesized?.records ?? [])];
+  const step = {
+    zone: zone.name,
+    action: 'cname',
+    subject: `${from} → ${target}`,
+    records,
+    source: rrset.source,
+  };
+  const stray = synthesized?.records.find(({ data }) => data.target.toLowerCase() !== target);
+  if (stray) throw walk.endAt(step, bogus.wrongSynthesis(zone.name, rrset, stray, target));
+  records.forEach((record) => walk.covered.add(record));
+  const how = rrset.type === TYPE.DNAME ? ` by the DNAME at ${rrset.name}` : '';
+  walk.addStep({ ...step, result: 'pass', detail: `${from} is an alias of ${target}${how}` });
+}
+
+async function checkLink(walk, response, link) {
+  if (link.kind === 'too-long') throw workLimit(`${MAX_CHAIN_LINKS} links in a CNAME or DNAME chain`);
+  if (link.kind === 'unfollowed') throw aliasNotFollowed(link.name);
+  const zone = await zoneOf(walk, link);
+  if (link.kind === 'denial') return checkDenial(walk, zone, response, link);
+  const finding = await checkData(walk, zone, response, link);
+  if (link.kind === 'alias') followAlias(walk, zone, link);
+  return finding;
+}
+
+async function judgeLink(walk, response, link) {
+  try {
+    return await checkLink(walk, response, link);
+  } catch (error) {
+    if (!(error instanceof Finding)) throw error;
+    // The verdict is about this link's records, though none of them is trusted.
+    for (const rrset of [link.rrset, link.synthesized, link.soa].filter(Boolean)) {
+      [...rrset.records, ...rrset.signatures].forEach((record) => walk.covered.add(record));
+    }
+    return error;
+  }
+}
+
+/** The Finding of the weakest link. */
+export async function judgeResponse(walk, response, question) {
+  const links = readLinks(response, question);
+  guessQueries(walk, links);
+  const findings = [];
+  for (const link of links) {
+    findings.push(await judgeLink(walk, response, link));
+    if (findings[findings.length - 1].verdict === 'bogus') break;
+  }
+  const verdict = WEAKEST_FIRST.find((wanted) => findings.some((finding) => finding.verdict === wanted));
+  if (verdict !== 'secure') return findings.find((finding) => finding.verdict === verdict);
+  const aliases = links.filter(({ kind }) => kind === 'alias').length;
+  return secure.throughAliases(findings[findings.length - 1], Math.min(aliases, links.length - 1));
+}
