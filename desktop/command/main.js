@@ -1,0 +1,68 @@
+import { Command, CommanderError, Option } from 'commander';
+import manifest from '../../package.json' with { type: 'json' };
+import { InputError } from '../../src/common/input/inputError.js';
+import { TRANSPORTS } from '../../src/common/transport/transports.js';
+import { escapeControls } from '../../src/common/wire/escape.js';
+import { EXIT_STATUS, runQuery } from './query.js';
+
+const BAD_USAGE = 2;
+const APP_OPTIONS = ['demo', 'open', 'ca'];
+
+const EPILOGUE = `
+With no NAME it opens the desktop app. SERVER is an address, a host name or a
+built-in (cloudflare, google, quad9, adguard, controld); it defaults to the
+system resolver. TYPE defaults to A.
+
+Exit status: 0 Secure or Insecure, 1 Bogus, 2 bad usage, 3 Indeterminate, 4 error.`;
+
+function defineCommand() {
+  const transport = new Option('--transport <name>', `${Object.keys(TRANSPORTS).join(', ')} (default: udp)`);
+  return new Command('dns-debug')
+    .description('Send one DNS query, show its bytes, and walk its DNSSEC chain of trust.')
+    .usage('[options] [@SERVER] [NAME] [TYPE]')
+    .argument('[words...]')
+    .option('-p, --port <number>', 'the server’s port')
+    .addOption(transport)
+    .option('--tls-name <name>', 'the name that the server’s certificate must hold')
+    .option('--doh-url <url>', 'the DoH URL or {?dns} template')
+    .option('--ca <file>', 'also trust the certificate authorities in this PEM file')
+    .option('--no-rd', 'clear Recursion Desired')
+    .option('--no-do', 'clear DNSSEC OK')
+    .option('--cd', 'set Checking Disabled')
+    .option('--timeout <seconds>', 'from 1 to 30 (default: 5)')
+    .option('--trust-anchor <file>', 'DS records that replace the root anchors')
+    .option('--at <iso-time>', 'validate as of this time')
+    .option('--json', 'print the result as JSON')
+    .option('--demo', 'use the Demo lab resolver, which needs no network')
+    .option('--no-open', 'print the desktop app’s URL without opening it')
+    .version(manifest.version)
+    .addHelpText('after', EPILOGUE)
+    .configureOutput({ outputError: (text, write) => write(text.split('\n').map(escapeControls).join('\n')) })
+    .exitOverride();
+}
+
+async function openApp(command) {
+  const stray = command.options.find(
+    (option) =>
+      command.getOptionValueSource(option.attributeName()) === 'cli' &&
+      !APP_OPTIONS.includes(option.attributeName()),
+  );
+  if (stray) throw new InputError(`${stray.long} belongs to a query. Give a NAME to ask about.`);
+  const { runApp } = await import('./app.js');
+  await runApp(command.opts());
+  return 0;
+}
+
+/** Resolves to the exit status. */
+export async function main(args) {
+  try {
+    const command = defineCommand().parse(args, { from: 'user' });
+    return await (command.args.length > 0 ? runQuery(command.args, command.opts()) : openApp(command));
+  } catch (error) {
+    if (error instanceof CommanderError) return error.exitCode === 0 ? 0 : BAD_USAGE;
+    const isUsage = error instanceof InputError;
+    // An uncaught error would exit with 1, which means Bogus.
+    console.error(`dns-debug: ${isUsage ? escapeControls(error.message) : error.stack}`);
+    return isUsage ? BAD_USAGE : EXIT_STATUS.error;
+  }
+}

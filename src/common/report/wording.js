@@ -1,0 +1,45 @@
+// Phrases that the report and the app share.
+import { withPort } from '../input/ipAddress.js';
+import { TRANSPORTS } from '../transport/transports.js';
+import { addressScope } from '../wire/address.js';
+import { ednsFlagNames } from '../wire/edns.js';
+
+export const VERDICT_TITLES = {
+  secure: 'Secure',
+  insecure: 'Insecure',
+  bogus: 'Bogus',
+  indeterminate: 'Indeterminate',
+  error: 'Error',
+};
+
+export const reasonOf = (record) => record.errorMessage ?? record.bogusReason ?? record.summary;
+
+export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const extendedErrorTitle = ({ code, name }) => `EDE ${code}: ${name}`;
+
+export const ednsSummary = (edns) =>
+  `version ${edns.version}, UDP payload ${edns.payloadSize}, flags ${ednsFlagNames(edns).join(' ') || 'none'}`;
+
+/** Where an A or AAAA record points off the public Internet, the name of that range. */
+export const scopeOf = ({ type, data }) =>
+  (type === 'A' || type === 'AAAA') && !data.startsWith('\\#') ? addressScope(data) : undefined;
+
+/** Who answered, and how. */
+export function exchangeFacts({ server, transport, retriedOverTcp, durationMs }, response) {
+  return [
+    withPort(server.address, server.port),
+    TRANSPORTS[transport].label,
+    retriedOverTcp && 'retried over TCP',
+    `${durationMs} ms`,
+    response && counted(response.bytes.length, 'byte'),
+  ].filter(Boolean);
+}
+
+/** What makes this verdict differ from one against the real root, today. */
+export function trustNotes({ anchorSource, validatedAt }) {
+  return [
+    anchorSource && `Checked against the trust anchor of ${anchorSource}, not the root’s.`,
+    validatedAt && `Checked as of ${validatedAt}.`,
+  ].filter(Boolean);
+}
