@@ -1,0 +1,147 @@
+// A loopback server for each transport. `answer(query)` gives the reply, nothing to stay silent,
+// or `{ cut: reply }` to send half of it and hang up.
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import http2 from 'node:http2';
+import https from 'node:https';
+import { buffer } from 'node:stream/consumers';
+import tls from 'node:tls';
+import { readQuery, serveStream, startServer } from '../../lab/server.js';
+import { frame } from '../../src/common/transport/framing.js';
+import { PORT_TRANSPORTS, TRANSPORTS } from '../../src/common/transport/transports.js';
+import { TLS_NAME } from './certificates.js';
+
+const half = (bytes) => bytes.subarray(0, bytes.length >> 1);
+const ignore = () => {};
+
+export function resolverAt(port, overrides) {
+  return {
+    id: 'test',
+    name: 'Test',
+    addresses: ['127.0.0.1'],
+    ports: Object.fromEntries(PORT_TRANSPORTS.map((transport) => [transport, port])),
+    tlsName: TLS_NAME,
+    dohUrl: `https://${TLS_NAME}:${port}/dns-query{?dns}`,
+    transports: Object.keys(TRANSPORTS),
+    ...overrides,
+  };
+}
+
+export async function listen(server) {
+  const [open, all] = [new Set(), new Set()];
+  server.on('connection', (socket) =>
+    [open, all].forEach((set) => set.add(socket.on('close', () => open.delete(socket)))),
+  );
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return {
+    port: server.address().port,
+    connections: () => all.size,
+    openConnections: () => open.size,
+    close() {
+      server.close();
+      open.forEach((socket) => socket.destroy());
+    },
+  };
+}
+
+function hangUpIfCut(reply, socket) {
+  if (!reply?.cut) return reply;
+  return void socket.end(half(frame(reply.cut)));
+}
+
+async function startPlain(answer) {
+  const sockets = new Set();
+  const server = await startServer(async (query, { socket }) => {
+    if (socket) sockets.add(socket);
+    return hangUpIfCut(await answer(query), socket);
+  });
+  return {
+    ...server,
+    connections: () => sockets.size,
+    openConnections: () => [...sockets].filter(({ closed }) => !closed).length,
+  };
+}
+
+function startDot(answer, identity) {
+  const respond = async (bytes, send, socket) => {
+    const reply = hangUpIfCut(await answer(readQuery(bytes)), socket);
+    if (reply) send(reply);
+  };
+  return listen(tls.createServer(identity, (socket) => serveStream(socket.setNoDelay(), respond)));
+}
+
+const dohHandler = (answer) => async (request, response) => {
+  const reply = await answer(readQuery(await buffer(request)), request);
+  if (!reply) return;
+  const body = reply.cut ?? reply.body ?? reply;
+  response.writeHead(reply.status ?? 200, {
+    'content-type': 'application/dns-message',
+    'content-length': body.length,
+    ...reply.headers,
+  });
+  if (reply.cut)
+    response.write(half(body), () =>
+      setTimeout(() => (request.stream?.session ?? request.socket).destroy(), 20),
+    );
+  else response.end(body);
+};
+
+async function startDoq(answer, identity) {
+  const { QUICServer, events } = await import('@matrixai/quic');
+  const { default: Logger, LogLevel } = await import('@matrixai/logger');
+  const ops = { sign: async () => new ArrayBuffer(32), verify: async () => true };
+  const config = {
+    ...identity,
+    applicationProtos: ['doq'],
+    initialMaxStreamsBidi: 10,
+    maxIdleTimeout: 10_000,
+  };
+  const server = new QUICServer({
+    crypto: { key: randomBytes(32), ops },
+    config,
+    logger: new Logger('doq', LogLevel.SILENT),
+  });
+  const connections = [];
+
+  async function serve(stream, connection) {
+    const query = readQuery((await buffer(stream.readable)).subarray(2));
+    const reply = await answer(query);
+    if (!reply) return;
+    const writer = stream.writable.getWriter();
+    await writer.write(reply.cut ? half(frame(reply.cut)) : frame(reply));
+    await (reply.cut
+      ? new Promise((resolve) => setTimeout(resolve, 20)).then(() => connection.stop())
+      : writer.close());
+  }
+
+  server.addEventListener(events.EventQUICServerConnection.name, ({ detail }) => connections.push(detail));
+  server.addEventListener('EventAll', ({ detail: event }) => {
+    if (event instanceof events.EventQUICConnectionStream)
+      serve(event.detail, event.detail.connection).catch(ignore);
+  });
+  await server.start({ host: '127.0.0.1' });
+  return {
+    port: server.port,
+    connections: () => connections.length,
+    openConnections: () => connections.filter(({ closed }) => !closed).length,
+    close: () => server.stop({ force: true }),
+  };
+}
+
+/** `start(answer, { key, cert })` resolves to `{ port, close, connections, openConnections }`. */
+export const SERVERS = [
+  { title: 'UDP', transport: 'udp', start: startPlain },
+  { title: 'TCP', transport: 'tcp', start: startPlain },
+  { title: 'DoT', transport: 'dot', start: startDot },
+  {
+    title: 'DoH over HTTP/2',
+    transport: 'doh',
+    start: (answer, identity) => listen(http2.createSecureServer(identity, dohHandler(answer))),
+  },
+  {
+    title: 'DoH over HTTP/1.1',
+    transport: 'doh',
+    start: (answer, identity) => listen(https.createServer(identity, dohHandler(answer))),
+  },
+  { title: 'DoQ', transport: 'doq', start: startDoq },
+];
