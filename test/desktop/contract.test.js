@@ -15,7 +15,11 @@ beforeAll(async () => {
   certificates = await makeCertificates();
   network = createNodeNetwork({ extraCa: certificates.ca });
 });
-afterEach(() => server.close());
+
+// A QUIC server takes seconds to forget a failed handshake, so the next test does not wait for it.
+const closing = [];
+afterEach(() => void closing.push(server.close()));
+afterAll(() => Promise.all(closing));
 
 const available = SERVERS.filter(({ transport }) => createNodeNetwork().transports.includes(transport));
 
