@@ -33,9 +33,13 @@ export default [
       'no-control-regex': 'error',
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'prefer-const': 'error',
+      // It takes any helper that makes an event handler for a read during render.
+      'react-hooks/refs': 'off',
       // These misread CommonJS packages.
       'import/no-named-as-default-member': 'off',
       'import/no-named-as-default': 'off',
+      // Metro picks a platform's file for an import with no extension.
+      'import/no-unresolved': ['error', { ignore: ['/cloudStore$'] }],
     },
   },
   { files: ['{desktop,lab,scripts,bench,test,plugins}/**'], languageOptions: { globals: globals.node } },

@@ -1,1 +1,29 @@
-export async function runApp() {}
+import path from 'node:path';
+import { createNodeNetwork } from '../network/nodeNetwork.js';
+import { createFileStorage } from '../shell/fileStorage.js';
+import { startShell } from '../shell/server.js';
+import { systemResolvers } from '../systemResolvers.js';
+import { readCa } from './files.js';
+
+/** Starts the desktop app, which runs until the process is stopped. */
+export async function runApp(options) {
+  const network = createNodeNetwork({ extraCa: readCa(options.ca) });
+  const { default: envPaths } = await import('env-paths');
+  const demo = options.demo ? [(await (await import('../../lab/demo.js')).startDemo()).resolver] : [];
+  const { url } = await startShell({
+    // This runs from the bundle in dist.
+    webRoot: path.join(import.meta.dirname, 'web'),
+    network,
+    storage: createFileStorage(process.env.DNS_DEBUG_DATA_DIR || envPaths('dns-debug', { suffix: '' }).data),
+    resolvers: () => [...demo, ...systemResolvers()],
+  });
+  console.log(url);
+  console.error('The app is running at this URL. Press Ctrl+C to stop it.');
+  if (!options.open) return;
+  const { default: open } = await import('open');
+  // With no display or browser, the printed URL is all there is.
+  await open(url).then(
+    (browser) => browser.on('error', () => {}),
+    () => {},
+  );
+}

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsWide } from '../hooks/useIsWide.js';
+import { Button } from './Button.js';
+import { Stack } from './Stack.js';
+import { Text } from './Text.js';
+import { GUTTER, outlined, themedStyles } from './theme.js';
+
+const useStyles = themedStyles((theme) => ({
+  narrow: { margin: 0, justifyContent: 'flex-end' },
+  wide: { alignItems: 'center' },
+  sheet: { ...outlined(theme), borderRadius: 10, width: '100%', maxHeight: '85%', overflow: 'hidden' },
+  bar: { paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 4 },
+}));
+
+/** A dialog, shown while it is mounted: along the bottom on a phone, centred on a desktop. */
+export function Sheet({ title, onClose, width = 480, height, children }) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      isVisible
+      avoidKeyboard
+      aria-label={title}
+      animationIn="fadeIn"
+      animationInTiming={120}
+      backdropTransitionInTiming={120}
+      backdropOpacity={0.5}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      style={isWide ? styles.wide : styles.narrow}
+    >
+      <View style={[styles.sheet, { height, paddingBottom: bottom }, isWide && { maxWidth: width }]}>
+        <Stack row style={styles.bar}>
+          <Text variant="strong" role="heading" style={{ flex: 1 }}>
+            {title}
+          </Text>
+          <Button label="Close" icon="x" iconOnly kind="quiet" onPress={onClose} />
+        </Stack>
+        {children}
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,89 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Icon } from '../../components/Icon.js';
+import { TitleBar } from '../../components/TitleBar.js';
+import { RADIUS, useTheme } from '../../components/theme.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
+import { HistoryScreen } from '../history/HistoryScreen.js';
+import { QueryScreen } from '../query/QueryScreen.js';
+import { ResolverFormScreen } from '../resolvers/ResolverFormScreen.js';
+import { ResolversScreen } from '../resolvers/ResolversScreen.js';
+import { ResultScreen } from '../result/ResultScreen.js';
+import { SubQueryScreen } from '../result/SubQueryScreen.js';
+import { SettingsScreen } from '../settings/SettingsScreen.js';
+
+const Tabs = createBottomTabNavigator();
+const Screens = createNativeStackNavigator();
+
+const TABS = [
+  ['Query', 'send', QueryScreen],
+  ['History', 'clock', HistoryScreen],
+  ['Resolvers', 'server', ResolversScreen],
+  ['Settings', 'sliders', SettingsScreen],
+];
+
+const header = ({ options, back, navigation }) => (
+  <TitleBar title={options.title} onBack={back && navigation.goBack} />
+);
+
+function Home() {
+  const { ink, muted, pressed } = useTheme();
+  const rail = {
+    tabBarPosition: 'left',
+    tabBarStyle: { minWidth: 200, width: 200 },
+    tabBarItemStyle: { borderRadius: RADIUS },
+    tabBarActiveBackgroundColor: pressed,
+    tabBarActiveTintColor: ink,
+  };
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        header,
+        tabBarInactiveTintColor: muted,
+        tabBarHideOnKeyboard: true,
+        ...(useIsWide() && rail),
+      }}
+    >
+      {TABS.map(([name, icon, component]) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: name,
+            tabBarAccessibilityLabel: name,
+            tabBarIcon: ({ color }) => <Icon name={icon} color={color} size={20} />,
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function Navigation() {
+  const { isDark, ink, ground, panel, line } = useTheme();
+  const colors = {
+    ...DefaultTheme.colors,
+    primary: ink,
+    text: ink,
+    background: ground,
+    card: panel,
+    border: line,
+  };
+  // A title with the queried name would leak it into the browser's history.
+  return (
+    <NavigationContainer theme={{ ...DefaultTheme, dark: isDark, colors }} documentTitle={{ enabled: false }}>
+      <Screens.Navigator screenOptions={{ header }}>
+        <Screens.Screen name="Home" component={Home} options={{ headerShown: false }} />
+        <Screens.Screen name="Result" component={ResultScreen} options={{ headerShown: false }} />
+        <Screens.Screen name="SubQuery" component={SubQueryScreen} options={{ headerShown: false }} />
+        <Screens.Screen
+          name="ResolverForm"
+          component={ResolverFormScreen}
+          options={({ route }) => ({ title: route.params?.id ? 'Edit resolver' : 'New resolver' })}
+        />
+      </Screens.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,46 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { historySlice } from '../history/historySlice.js';
+import { draftChanged, querySlice } from '../query/querySlice.js';
+import { resolversSlice } from '../resolvers/resolversSlice.js';
+import { settingsSlice } from '../settings/settingsSlice.js';
+import { deleteBytesWithEntries, followOtherWindows, persistConfig } from '../storage/persistence.js';
+import { storageSlice } from '../storage/storageSlice.js';
+import { keepInSync, syncSlice } from '../sync/sync.js';
+
+/** Resolves to `{ store, flush, stop }` once the stored state has been read. */
+export async function createStore(platform) {
+  const reducer = combineSlices(
+    historySlice,
+    resolversSlice,
+    settingsSlice,
+    querySlice,
+    storageSlice,
+    syncSlice,
+    {
+      platformResolvers: () => platform.resolvers,
+    },
+  );
+  const flush = () => persistor.flush();
+  const extraArgument = { platform, flush, runner: { verified: new Map() } };
+  const store = configureStore({
+    reducer: persistReducer(
+      persistConfig(platform.storage, (action) => store.dispatch(action)),
+      reducer,
+    ),
+    middleware: (defaults) =>
+      defaults({ thunk: { extraArgument }, serializableCheck: false, immutableCheck: false }),
+  });
+  let persistor;
+  await new Promise((resolve) => (persistor = persistStore(store, null, resolve)));
+
+  const demo = platform.resolvers.find(({ samples }) => samples);
+  if (demo) store.dispatch(draftChanged({ resolverId: demo.id }));
+
+  const stops = [
+    deleteBytesWithEntries(store, platform.storage),
+    followOtherWindows(store, platform.storage),
+    platform.cloud && keepInSync(store, platform.cloud),
+  ];
+  return { store, flush, stop: () => stops.forEach((stop) => stop?.()) };
+}

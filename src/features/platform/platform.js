@@ -1,0 +1,45 @@
+// The adapters of the phone app. platform.web.js has the desktop's.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { getRandomValues, randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { createCloudStore } from './cloudStore';
+import { createPhoneNetwork } from './phoneNetwork.js';
+
+// Left alone, NetInfo polls a Google URL. This app contacts nobody but the chosen resolver.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+// A phone runs one copy of the app, so nothing else writes between a read and a replace.
+const storage = {
+  read: (key) => AsyncStorage.getItem(key),
+  write: (key, text) => AsyncStorage.setItem(key, text),
+  replace: (key, _expected, text) => AsyncStorage.setItem(key, text).then(() => true),
+  remove: (key) => AsyncStorage.removeItem(key),
+  onChange: () => () => {},
+};
+
+async function exportFile(name, text) {
+  const file = new File(Paths.cache, name);
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: 'text/plain', UTI: 'public.plain-text' });
+}
+
+export async function createPlatform() {
+  return {
+    /** See common/transport/transports.js. */
+    network: createPhoneNetwork(),
+    /** See common/stored/stateFile.js. */
+    storage,
+    /** See features/sync/sync.js. */
+    cloud: createCloudStore(),
+    random: { getRandomValues, randomUUID },
+    /** Resolvers that only this platform has. */
+    resolvers: [],
+    /** A LAN with no internet is a network, so this follows the link and not reachability. */
+    watchNetwork: (listener) =>
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    exportFile,
+    hasShareSheet: true,
+  };
+}

@@ -1,0 +1,19 @@
+import { isLoopback, routeTo, whyUnavailable } from '../../common/resolvers/route.js';
+import { TRANSPORTS } from '../../common/transport/transports.js';
+import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { usePlatform } from '../../hooks/usePlatform.js';
+
+/** What keeps a request from being sent, as the props of a Banner, or nothing. */
+export function useObstacle(request) {
+  const { network } = usePlatform();
+  const isOnline = useIsOnline();
+  if (!request.resolver) {
+    const text = `“${request.resolverLabel}” has been deleted, or is not on this device. Nothing was sent. Choose Edit to ask another.`;
+    return { icon: 'server', title: 'This query’s resolver is gone', text };
+  }
+  const unavailable = whyUnavailable(request.resolver, request.transport, network);
+  if (unavailable)
+    return { icon: 'slash', title: `${TRANSPORTS[request.transport].label} is ${unavailable}` };
+  if (isOnline || isLoopback(routeTo(request, network))) return undefined;
+  return { icon: 'wifi-off', title: 'No network', text: 'Connect to send a query. History stays readable.' };
+}

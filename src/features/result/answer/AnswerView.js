@@ -1,0 +1,128 @@
+import { ednsSummary, scopeOf } from '../../../common/report/wording.js';
+import { SECTIONS } from '../../../common/wire/decode.js';
+import { optionText } from '../../../common/wire/edns.js';
+import { HEADER_BITS, HEADER_FLAGS, bitsOf } from '../../../common/wire/header.js';
+import { namedFields, presentRecord, recordText } from '../../../common/wire/record.js';
+import { typeName } from '../../../common/wire/recordTypes.js';
+import { className } from '../../../common/wire/registries/classes.js';
+import { rcodeMeaning, rcodeName } from '../../../common/wire/registries/rcodes.js';
+import { Button } from '../../../components/Button.js';
+import { CopyButton } from '../../../components/CopyButton.js';
+import { EmptyState } from '../../../components/EmptyState.js';
+import { Expandable } from '../../../components/Expandable.js';
+import { Fields } from '../../../components/Fields.js';
+import { Heading, Panel, PanelItem } from '../../../components/Panel.js';
+import { Stack } from '../../../components/Stack.js';
+import { Tag } from '../../../components/Tag.js';
+import { Text } from '../../../components/Text.js';
+import { useToggled } from '../../../hooks/useToggled.js';
+import { SegmentList } from '../SegmentList.js';
+
+const OPCODE = HEADER_BITS.find(({ name }) => name === 'Opcode');
+
+function HeaderPanel({ response: { id, flags, rcode, question, edns } }) {
+  const fields = [
+    { label: 'Rcode', value: `${rcodeName(rcode)}: ${rcodeMeaning(rcode)}` },
+    { label: 'ID, opcode', value: `${id}, ${OPCODE.meaning(bitsOf(flags, OPCODE))}` },
+    ...question.map((each) => ({
+      label: 'Question',
+      value: `${each.name} ${className(each.class)} ${typeName(each.type)}`,
+    })),
+    { label: 'EDNS', value: edns ? ednsSummary(edns) : 'not used' },
+    ...(edns?.options ?? []).map((option) => ({ label: option.name, value: optionText(option) })),
+  ];
+  return (
+    <Panel title="Header" padded>
+      <Stack row wrap style={{ justifyContent: 'space-between' }}>
+        {HEADER_FLAGS.map((flag) => (
+          <Text
+            key={flag.name}
+            variant={bitsOf(flags, flag) ? 'dataStrong' : 'dataSmall'}
+          >{`${flag.name}\n${bitsOf(flags, flag)}`}</Text>
+        ))}
+      </Stack>
+      <Fields fields={fields} />
+    </Panel>
+  );
+}
+
+function RecordRow({ record, isUncovered, onShowBytes, ...expandable }) {
+  const shown = presentRecord(record);
+  const scope = scopeOf(shown);
+  const summary = (
+    <>
+      <Text variant="dataSmall">{`${shown.name}  ${shown.ttl}  ${shown.class}`}</Text>
+      <Text variant="data" numberOfLines={2}>
+        <Text variant="dataStrong">{`${shown.type} `}</Text>
+        {shown.data}
+      </Text>
+      {(scope || isUncovered) && (
+        <Stack row wrap>
+          {scope && <Tag label={`${scope} address`} tone="indeterminate" icon="home" />}
+          {isUncovered && <Tag label="not validated" />}
+        </Stack>
+      )}
+    </>
+  );
+  return (
+    <Expandable summary={summary} {...expandable}>
+      <Fields fields={namedFields(record)} />
+      <Stack row wrap>
+        <CopyButton text={recordText(record)} />
+        <Button
+          label="Show bytes"
+          icon="grid"
+          onPress={() => onShowBytes({ side: 'response', start: record.start, end: record.end })}
+        />
+      </Stack>
+    </Expandable>
+  );
+}
+
+export function AnswerView({ top, record, response, onShowBytes }) {
+  const { isOpen, toggle } = useToggled();
+  const hasHeader = response?.flags !== undefined;
+  const rows = Object.keys(hasHeader ? SECTIONS : {}).flatMap((section) => [
+    { section },
+    ...response[section].map((_, index) => ({ section, index })),
+  ]);
+
+  function renderItem({ item: { section, index } }) {
+    const records = response[section];
+    if (index === undefined)
+      return (
+        <Heading
+          style={{ paddingTop: 12, paddingBottom: 4 }}
+        >{`${SECTIONS[section]} section · ${records.length || 'empty'}`}</Heading>
+      );
+    const { start } = records[index];
+    return (
+      <PanelItem isFirst={index === 0} isLast={index === records.length - 1}>
+        <RecordRow
+          record={records[index]}
+          isUncovered={record.notValidated?.[section].includes(index)}
+          isOpen={isOpen(start)}
+          onToggle={() => toggle(start)}
+          onShowBytes={onShowBytes}
+        />
+      </PanelItem>
+    );
+  }
+
+  const empty = (
+    <EmptyState
+      icon="inbox"
+      title="No DNS response"
+      text="Bytes shows what was sent, and anything that came back."
+    />
+  );
+  return (
+    <SegmentList
+      top={top}
+      aside={hasHeader && <HeaderPanel response={response} />}
+      data={rows}
+      renderItem={renderItem}
+      ListEmptyComponent={empty}
+    />
+  );
+}
