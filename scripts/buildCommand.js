@@ -8,9 +8,9 @@ await build({
   platform: 'node',
   format: 'cjs',
   target: 'node20',
-  minifyWhitespace: true,
+  minify: true,
   // These are loaded only by the app or by DoQ, and some read files of their own.
   external: ['@matrixai/quic', 'env-paths', 'open', 'proper-lockfile', 'sirv', 'write-file-atomic', 'ws'],
-  define: { 'import.meta.dirname': '__dirname' },
+  define: { 'import.meta.dirname': '__dirname', 'import.meta.url': '__filename' },
   logLevel: 'warning',
 });

@@ -1,4 +1,5 @@
 import { styleText } from 'node:util';
+import { rehearseVerification } from '../../src/common/dnssec/algorithms.js';
 import { lookup } from '../../src/common/lookup.js';
 import { expandRecord } from '../../src/common/report/messages.js';
 import { formatReport } from '../../src/common/report/report.js';
@@ -22,13 +23,28 @@ function render(record, { json }) {
   return formatReport(record, hasColour ? (verdict, text) => styleText(COLOURS[verdict], text) : undefined);
 }
 
+const REHEARSE_AFTER_MS = 5; // a resolver on this machine has answered by then
+const MAX_REHEARSALS = 20;
+
+/** Spends the wait for the network on warming up, until the walk has `verified` something. */
+function rehearseWhileWaiting(verified, left = MAX_REHEARSALS, delayMs = REHEARSE_AFTER_MS) {
+  setTimeout(() => {
+    if (verified.size > 0 || left === 0) return;
+    rehearseVerification();
+    rehearseWhileWaiting(verified, left - 1, 1);
+  }, delayMs).unref();
+}
+
 /** Resolves to the exit status. */
 export async function runQuery(words, options) {
   const network = createNodeNetwork({ extraCa: readCa(options.ca) });
   const demo = options.demo ? await (await import('../../lab/demo.js')).startDemo() : undefined;
   try {
     const request = requestFrom(words, options, { network, demo: demo?.resolver });
-    const record = await lookup(request, { network, random: crypto });
+    const verified = new Map();
+    const looking = lookup(request, { network, random: crypto, verified });
+    rehearseWhileWaiting(verified);
+    const record = await looking;
     process.stdout.write(render(record, options));
     return EXIT_STATUS[record.verdict];
   } finally {

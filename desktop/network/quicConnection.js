@@ -2,10 +2,13 @@
 // a refused port, nor send a query and the end of its stream in one packet, which Knot needs.
 import { randomBytes } from 'node:crypto';
 import dgram from 'node:dgram';
+import { createRequire } from 'node:module';
 import net from 'node:net';
-import { quiche } from '@matrixai/quic/dist/native/index.js';
 import { concatBytes } from '../../src/common/wire/bytes.js';
 import { MAX_MESSAGE_LENGTH } from '../../src/common/wire/header.js';
+
+// Node cannot see this export from an import statement.
+const { quiche } = createRequire(import.meta.url)('@matrixai/quic/dist/native/index.js');
 
 const STREAM_ID_STEP = 4; // client-initiated, bidirectional (RFC 9000 §2.1)
 const DOQ_NO_ERROR = 0;

@@ -5,7 +5,7 @@ import { TOUCH, useTheme } from './theme.js';
 
 /** `code` is a short form that stands before the label, such as a flag's name. */
 export function SwitchRow({ code, label, hint, value, onChange }) {
-  const { ink, edge, panel } = useTheme();
+  const { switchColours } = useTheme();
   return (
     <Stack row gap={12} style={{ paddingHorizontal: 12 }}>
       <Pressable
@@ -26,9 +26,9 @@ export function SwitchRow({ code, label, hint, value, onChange }) {
         aria-label={code ? `${code}: ${label}` : label}
         value={value}
         onValueChange={onChange}
-        trackColor={{ false: edge, true: ink }}
-        thumbColor={panel}
-        activeThumbColor={panel}
+        trackColor={{ false: switchColours.off, true: switchColours.on }}
+        thumbColor={switchColours.thumb}
+        activeThumbColor={switchColours.thumb}
         hitSlop={12}
       />
     </Stack>

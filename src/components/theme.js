@@ -18,6 +18,7 @@ const light = {
   edge: '#868F98',
   ink: '#14181C',
   muted: '#545D66',
+  switchColours: { on: '#14181C', off: '#B4BBC2', thumb: '#FFFFFF' },
   tones: {
     plain: tone('#454D56', '#E8EBEE'),
     secure: tone('#0B6634', '#E0F3E7'),
@@ -47,6 +48,7 @@ const dark = {
   edge: '#68727D',
   ink: '#E7EAED',
   muted: '#9EA7B1',
+  switchColours: { on: '#9EA7B1', off: '#363E47', thumb: '#FFFFFF' },
   tones: {
     plain: tone('#B9C1CA', '#242A31'),
     secure: tone('#68D693', '#11291C'),

@@ -123,7 +123,7 @@ test.each([
   expect(answer).not.toHaveBeenCalled();
 });
 
-test.each(SERVERS.slice(2, 4))(
+test.each(SERVERS.filter(({ transport }) => ['dot', 'doh'].includes(transport)))(
   '$title trusts --ca and NODE_EXTRA_CA_CERTS together',
   async ({ transport, start }) => {
     const [ours, others] = [await makeCertificates(), await makeCertificates()];

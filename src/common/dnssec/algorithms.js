@@ -45,3 +45,9 @@ export function verifySignature(algorithm, signature, data, publicKey) {
     return false;
   }
 }
+
+/** A P-256 check of nothing. An engine with a JIT runs the real ones faster after a few of these. */
+export function rehearseVerification() {
+  const filler = new Uint8Array(64).fill(0x5a);
+  verifySignature(13, filler, filler, p256.Point.BASE.toBytes(false).subarray(1));
+}

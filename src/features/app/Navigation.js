@@ -42,6 +42,7 @@ function Home() {
         header,
         tabBarInactiveTintColor: muted,
         tabBarHideOnKeyboard: true,
+        tabBarLabelStyle: { lineHeight: 14 },
         ...(useIsWide() && rail),
       }}
     >

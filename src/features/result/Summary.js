@@ -49,7 +49,11 @@ function Verdict({ record }) {
 /** The verdict, then what the resolver says went wrong, then who answered. */
 export function Summary({ record, response, onCancel }) {
   const facts =
-    record.server && [record.resolverLabel, ...wording.exchangeFacts(record, response)].join(' · ');
+    record.server &&
+    [
+      record.resolverLabel,
+      ...wording.exchangeFacts(record, response).map((fact) => fact.replace(/(\d) /, '$1\u00a0')),
+    ].join(' · ');
   return (
     <Stack>
       {record.verdict ? (

@@ -67,9 +67,9 @@ function Zone({ zone, steps, keys }) {
               isUsed(key) ? 'pass' : 'skip',
             ])}
           />
-          <Link isBroken={hasFailed(signatures)} />
+          {signatures.length > 0 && <Link isBroken={hasFailed(signatures)} />}
           <Column
-            nodes={signatures.map((step) => [`${typeOf(step)} ${step.keyTag ?? 'none'}`, step.result])}
+            nodes={signatures.map((step) => [`${typeOf(step)} by ${step.keyTag ?? 'none'}`, step.result])}
           />
         </Stack>
       )}
