@@ -30,6 +30,7 @@ const query = (...args) => runCommand([`@127.0.0.1:${lab.port}`, '--trust-anchor
 
 test.each([
   ['www.secure.test', 0, 'Verdict: Secure'],
+  ['Bücher.secure.test', 0, 'Verdict: Secure'],
   ['www.unsigned.test', 0, 'Verdict: Insecure'],
   ['www.expired.test', 1, 'Verdict: Bogus (zone expired.test.)'],
   ['example.com', 3, 'Verdict: Indeterminate'],
