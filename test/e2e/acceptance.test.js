@@ -63,6 +63,7 @@ for (const view of [
     check('check 3: reject bad input', async (app) => {
       await addResolver(app, '127.0.0.1', '70000');
       await app.see('from 1 to 65535');
+      await app.shoot('form');
       await app.press('Back');
       await app.press('Discard');
       await app.see('Add your own resolver');
@@ -108,6 +109,7 @@ for (const view of [
       context.after(silent.close);
       await app.open('Settings');
       await app.fill('Timeout in seconds', '2');
+      await app.shoot('settings');
       await addResolver(app, `127.0.0.1:${silent.port}`);
       await chooseMine(app);
       await app.send('www.secure.test');
@@ -127,7 +129,7 @@ for (const view of [
       );
     });
 
-    check('history keeps a result, and Clear all empties it', async (app) => {
+    check('history keeps a result, and a swipe and Clear all delete', async (app) => {
       await app.send('www.rollover.test');
       await app.press('Back');
       await app.send('www.secure.test');
@@ -139,6 +141,12 @@ for (const view of [
       await app.see('matches no served key');
       await app.shoot('rollover');
       await app.press('Back');
+      const { x, y } = await app.find('button', /^www.secure.test/).boundingBox();
+      await app.page.mouse.move(x + 260, y + 20);
+      await app.page.mouse.down();
+      await app.page.mouse.move(x + 40, y + 20, { steps: 15 });
+      await app.page.mouse.up();
+      await app.page.getByLabel('Delete www.secure.test. A').waitFor({ state: 'detached' });
       await app.press('Clear all');
       await app.press('Delete all');
       await app.see('No queries yet');

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon.js';
 import { TitleBar } from '../../components/TitleBar.js';
 import { RADIUS, useTheme } from '../../components/theme.js';
@@ -16,6 +17,8 @@ import { SettingsScreen } from '../settings/SettingsScreen.js';
 const Tabs = createBottomTabNavigator();
 const Screens = createNativeStackNavigator();
 
+const TAB_BAR_HEIGHT = 56; // the default clips the labels' descenders
+
 const TABS = [
   ['Query', 'send', QueryScreen],
   ['History', 'clock', HistoryScreen],
@@ -29,6 +32,7 @@ const header = ({ options, back, navigation }) => (
 
 function Home() {
   const { ink, muted, pressed } = useTheme();
+  const { bottom } = useSafeAreaInsets();
   const rail = {
     tabBarPosition: 'left',
     tabBarStyle: { minWidth: 200, width: 200 },
@@ -42,7 +46,7 @@ function Home() {
         header,
         tabBarInactiveTintColor: muted,
         tabBarHideOnKeyboard: true,
-        tabBarLabelStyle: { lineHeight: 14 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
         ...(useIsWide() && rail),
       }}
     >
